@@ -1,0 +1,40 @@
+export const FREE_ADVANCED_LESSONS = 6;
+
+/** In lesson order. Each hand spaces its hits evenly over the bar. */
+// prettier-ignore
+export const ADVANCED_ROWS = [
+  // L:R topic               bars BPM
+  [1, 2, 'two-hands',         12, 120],
+  [2, 1, 'two-hands',         12, 120],
+  [2, 4, 'two-hands',          8,  90],
+  [4, 2, 'two-hands',          8,  90],
+  [1, 3, 'threes',            12, 120],
+  [2, 3, 'threes',            12, 120],
+  [3, 2, 'threes',            12, 120],
+  [3, 1, 'threes',            12, 120],
+  [3, 3, 'threes',            12, 120],
+  [4, 4, 'fours-and-eights',   8,  90],
+  [1, 4, 'fours-and-eights',   8, 100],
+  [4, 1, 'fours-and-eights',   8, 100],
+  [4, 8, 'fours-and-eights',   8,  90],
+  [8, 4, 'fours-and-eights',   8,  90],
+  [2, 8, 'fours-and-eights',   8,  90],
+  [8, 2, 'fours-and-eights',   8,  90],
+  [1, 8, 'fours-and-eights',   8,  90],
+  [8, 1, 'fours-and-eights',   8,  90],
+  [6, 6, 'sixes',              8,  90],
+  [1, 6, 'sixes',              8,  90],
+  [6, 1, 'sixes',              8,  90],
+  [2, 6, 'sixes',              8,  90],
+  [6, 2, 'sixes',              8,  90],
+  [3, 6, 'sixes',              8,  90],
+  [6, 3, 'sixes',              8,  90],
+  [4, 6, 'cross-rhythms',      8,  80],
+  [6, 4, 'cross-rhythms',      8,  80],
+  [3, 4, 'cross-rhythms',      8,  90],
+  [4, 3, 'cross-rhythms',      8,  90],
+  [6, 8, 'cross-rhythms',      8,  60],
+  [8, 6, 'cross-rhythms',      8,  60],
+  [3, 8, 'cross-rhythms',      8,  60],
+  [8, 3, 'cross-rhythms',      8,  60],
+] as const;

@@ -1,0 +1,36 @@
+import { beatAt, beatsToMs, type Pulse, type TimedBeat } from './plan';
+import { click, type TimedSound } from './sounds';
+
+/** The beats before the player comes in, at the start and after each pause. */
+export interface LeadIn {
+  startMs: number;
+  endMs: number;
+  /** Empty when the lead-in is not counted. */
+  clicks: readonly TimedSound[];
+}
+
+const COUNTED_BEATS = 4;
+const SILENT_BEATS = 2;
+const COUNT_IN_GAIN = 1;
+
+export function leadInTo(entryBeat: number, pulse: Pulse, counted: boolean): LeadIn {
+  const firstBeat = entryBeat - (counted ? COUNTED_BEATS : SILENT_BEATS);
+  const clicks = Array.from({ length: counted ? COUNTED_BEATS : 0 }, (_, index) => {
+    const { timeMs, startsBar } = beatAt(firstBeat + index, pulse);
+    return { ...click(startsBar, COUNT_IN_GAIN), timeMs };
+  });
+  return { startMs: beatsToMs(firstBeat, pulse.bpm), endMs: beatsToMs(entryBeat, pulse.bpm), clicks };
+}
+
+/** The beat after the pause, or an earlier one if a note that is still to be played needs it. */
+export function resumeBeat(pausedAtMs: number, firstOpenNoteMs: number, beats: readonly TimedBeat[]): number {
+  const beatAfterPause = beats.filter(beat => beat.timeMs < pausedAtMs).length;
+  const beatOfOpenNote = beats.filter(beat => beat.timeMs <= firstOpenNoteMs).length - 1;
+  return Math.min(beatAfterPause, beatOfOpenNote);
+}
+
+/** The number on screen: 4, 3, 2, 1, and null outside the count. */
+export function countdownAt(timeMs: number, { clicks, startMs, endMs }: LeadIn): number | null {
+  if (clicks.length === 0 || timeMs < startMs || timeMs >= endMs) return null;
+  return 1 + clicks.filter(sound => sound.timeMs > timeMs).length;
+}

@@ -1,0 +1,26 @@
+import type { Hand } from './piece';
+
+export type SampleName = 'snare' | 'click' | 'accent';
+
+/** A mono sample with its gain in each channel, so that every audio engine pans alike. */
+export interface Sound {
+  sample: SampleName;
+  left: number;
+  right: number;
+}
+
+export interface TimedSound extends Sound {
+  timeMs: number;
+}
+
+const FAR_SIDE_GAIN = 0.6;
+
+export const SNARE: Record<Hand, Sound> = {
+  L: { sample: 'snare', left: 1, right: FAR_SIDE_GAIN },
+  R: { sample: 'snare', left: FAR_SIDE_GAIN, right: 1 },
+  any: { sample: 'snare', left: 1, right: 1 },
+};
+
+export function click(accented: boolean, gain: number): Sound {
+  return { sample: accented ? 'accent' : 'click', left: gain, right: gain };
+}
