@@ -1,0 +1,17 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../ui/Notice';
+
+export function NotFoundScreen({ missing = 'address' }: { missing?: 'address' | 'result' }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Notice
+      title={t(`notFound.${missing}.title`)}
+      hint={t(`notFound.${missing}.hint`)}
+      actionLabel={t('common.home')}
+      onAction={() => navigation.dispatch(StackActions.popTo('Home'))}
+    />
+  );
+}

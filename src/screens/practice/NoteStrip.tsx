@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
+import type { Hand } from '../../core/piece';
+import { beatsToMs, type TimedNote } from '../../core/plan';
+import type { Run } from '../../session/run';
+import { Glide } from '../../ui/motion/Glide';
+import { useColors, type Colors } from '../../ui/theme';
+
+const LARGEST_NOTE = 30;
+// Eighth notes, the closest that one hand plays on two pads, must not touch.
+const NOTE_SIZE_IN_BEATS = 0.38;
+// Close together, so that three against four reads as one figure.
+const FROM_CENTRE_IN_NOTES = 1.3;
+const BAR_NOTE_HEIGHT = 8;
+const RUN_OUT_MS = 1000;
+
+function noteShapes(size: number, colors: Colors): Record<Hand, ViewStyle> {
+  const square = (side: number, centreX: number): ViewStyle => ({
+    left: '50%',
+    width: side,
+    height: side,
+    marginLeft: centreX - side / 2,
+    marginTop: -side / 2,
+  });
+  const fromCentre = size * FROM_CENTRE_IN_NOTES;
+  return {
+    L: { ...square(size, -fromCentre), borderRadius: size / 2, backgroundColor: colors.left },
+    R: {
+      ...square(size * 0.88, fromCentre),
+      borderRadius: 4,
+      transform: [{ rotate: '45deg' }],
+      backgroundColor: colors.right,
+    },
+    any: {
+      left: '34%',
+      width: '32%',
+      height: BAR_NOTE_HEIGHT,
+      marginTop: -BAR_NOTE_HEIGHT / 2,
+      borderRadius: BAR_NOTE_HEIGHT / 2,
+      backgroundColor: colors.text,
+    },
+  };
+}
+
+/** The whole piece, drawn once above the line and moved as one. */
+export function NoteStrip({ run, lineY }: { run: Run; lineY: number }): ReactElement {
+  const colors = useColors();
+  const { bpm, beats, notes, endMs, lookAheadMs } = run.plan;
+  const pointsPerMs = lineY / lookAheadMs;
+  const shapes = noteShapes(Math.min(LARGEST_NOTE, beatsToMs(NOTE_SIZE_IN_BEATS, bpm) * pointsPerMs), colors);
+  return (
+    <Glide
+      playhead={run.playhead}
+      axis="y"
+      pointsPerMs={pointsPerMs}
+      untilMs={endMs + RUN_OUT_MS}
+      style={[styles.across, { top: lineY }]}
+    >
+      {beats.map(({ timeMs, startsBar }) => (
+        <View
+          key={timeMs}
+          style={[
+            styles.across,
+            styles.line,
+            { top: -timeMs * pointsPerMs, backgroundColor: startsBar ? colors.outline : colors.raised },
+          ]}
+        />
+      ))}
+      {notes.map((note, index) => (
+        <FallingNote
+          key={index}
+          run={run}
+          note={note}
+          style={{ ...shapes[note.hand], top: -note.timeMs * pointsPerMs }}
+        />
+      ))}
+    </Glide>
+  );
+}
+
+function FallingNote({ run, note, style }: { run: Run; note: TimedNote; style: ViewStyle }): ReactElement {
+  const isPlayed = useStore(run.view, view => view.hits.has(note));
+  return <View testID={`note-${note.hand}`} style={[styles.note, style, isPlayed && styles.played]} />;
+}
+
+const styles = StyleSheet.create({
+  across: { position: 'absolute', left: 0, right: 0 },
+  line: { height: 2, marginTop: -1 },
+  note: { position: 'absolute' },
+  played: { backgroundColor: 'transparent' },
+});

@@ -1,0 +1,111 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
+import { clamp, type Hand } from '../../core/piece';
+import type { Run } from '../../session/run';
+import { keyboard } from '../../ui/input/keyboard';
+import { Flash } from '../../ui/motion/Flash';
+import { Text } from '../../ui/Text';
+import { HAND_COLOR, radius, space, useColors } from '../../ui/theme';
+
+const SHARE_OF_SCREEN = 0.24;
+const EMBLEM_SIZE = 56;
+const RIM = 3;
+
+/** The lower half of a drum, whole or split between the hands. */
+export function Pads({ run }: { run: Run }): ReactElement {
+  const window = useWindowDimensions();
+  const height = clamp(window.height * SHARE_OF_SCREEN, 104, 220);
+  const curve = Math.min(height * 0.7, window.width / 3);
+  return (
+    <View style={[styles.drum, { height }]}>
+      {run.plan.lanes.map(hand => {
+        const shape: ViewStyle = {
+          borderBottomLeftRadius: hand === 'R' ? radius.s : curve,
+          borderBottomRightRadius: hand === 'L' ? radius.s : curve,
+        };
+        return (
+          <View key={hand} testID={`pad-${hand}`} style={styles.pad}>
+            <PadFace hand={hand} shape={shape} />
+            <Stroke run={run} hand={hand}>
+              <PadFace hand={hand} shape={shape} lit />
+            </Stroke>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+function Stroke({ run, hand, children }: { run: Run; hand: Hand; children: ReactNode }): ReactElement {
+  const strokes = useStore(run.view, view => view.strokes[hand]);
+  return (
+    <Flash serial={strokes} holdMs={20} fadeMs={110} style={StyleSheet.absoluteFill}>
+      {children}
+    </Flash>
+  );
+}
+
+function PadFace({ hand, shape, lit }: { hand: Hand; shape: ViewStyle; lit?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const rim = colors[HAND_COLOR[hand]];
+  const ink = lit ? 'background' : HAND_COLOR[hand];
+  const quietInk = lit ? 'background' : 'muted';
+  return (
+    <View
+      aria-hidden={lit}
+      style={[styles.face, shape, { borderColor: rim, backgroundColor: lit ? rim : colors.raised }]}
+    >
+      {hand === 'any' ? (
+        <Text variant="label" color={quietInk} centred maxFontSizeMultiplier={1.3} style={styles.hint}>
+          {t('practice.onePadHint')}
+        </Text>
+      ) : (
+        <View style={styles.emblem}>
+          <View
+            style={[
+              styles.outline,
+              hand === 'L' ? styles.disc : styles.diamond,
+              { borderColor: colors[ink] },
+            ]}
+          />
+          <Text variant="grade" color={ink} allowFontScaling={false}>
+            {t(`practice.hands.${hand}`)}
+          </Text>
+        </View>
+      )}
+      {keyboard.isLikely() && (
+        <Text variant="readout" color={quietInk} style={[styles.key, { borderColor: colors[quietInk] }]}>
+          {t(`practice.keys.${hand}`)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  drum: { flexDirection: 'row', gap: space.xs },
+  pad: { flex: 1 },
+  face: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.m,
+    paddingBottom: space.l,
+    borderWidth: RIM,
+    borderRadius: radius.s,
+  },
+  hint: { maxWidth: 180 },
+  emblem: { width: EMBLEM_SIZE, height: EMBLEM_SIZE, alignItems: 'center', justifyContent: 'center' },
+  outline: { position: 'absolute', borderWidth: RIM },
+  disc: { width: EMBLEM_SIZE, height: EMBLEM_SIZE, borderRadius: EMBLEM_SIZE / 2 },
+  diamond: {
+    width: EMBLEM_SIZE * 0.86,
+    height: EMBLEM_SIZE * 0.86,
+    borderRadius: radius.s,
+    transform: [{ rotate: '45deg' }],
+  },
+  key: { paddingHorizontal: space.s, borderWidth: 1, borderRadius: radius.s },
+});

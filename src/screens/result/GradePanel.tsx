@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GRADES } from '../../core/grades';
+import { formatNumber } from '../../i18n/format';
+import type { Attempt } from '../../store/attempt';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { space, useColors } from '../../ui/theme';
+import { Figure, FigureRow } from './Figure';
+
+export function GradePanel({ attempt }: { attempt: Attempt }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <Panel>
+      <View style={styles.shares}>
+        {GRADES.filter(grade => attempt[grade] > 0).map(grade => (
+          <View
+            key={grade}
+            style={[styles.share, { flex: attempt[grade], backgroundColor: colors[grade] }]}
+          />
+        ))}
+      </View>
+      <FigureRow>
+        {GRADES.map(grade => (
+          <Figure
+            key={grade}
+            testID={`result-${grade}`}
+            label={t(`grades.${grade}`)}
+            labelColor={grade}
+            value={formatNumber(t, attempt[grade])}
+          />
+        ))}
+      </FigureRow>
+      <View accessible style={[styles.extra, { borderColor: colors.raised }]}>
+        <Text variant="readout" color="muted">
+          {t('result.extraTaps')}
+        </Text>
+        <Text testID="result-extra" variant="heading">
+          {formatNumber(t, attempt.extraTaps)}
+        </Text>
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  shares: { flexDirection: 'row', gap: 2 },
+  share: { height: space.s, borderRadius: 2 },
+  extra: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    gap: space.s,
+    paddingTop: space.s,
+    marginBottom: -space.s,
+    borderTopWidth: 1,
+  },
+});
