@@ -7,6 +7,18 @@
     <meta name="theme-color" content="#14110F" media="(prefers-color-scheme: dark)" />
     <title>Rhythm Trainer</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../node_modules/@fontsource/barlow-semi-condensed/files/barlow-semi-condensed-latin-500-normal.woff2"
+    />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../node_modules/@fontsource/barlow-semi-condensed/files/barlow-semi-condensed-latin-700-normal.woff2"
+    />
     <link rel="stylesheet" href="./page.css" />
     <script type="module">
       import '../index.web.ts';

@@ -77,7 +77,7 @@ export const en = {
     pause: 'Pause',
     paused: 'Paused',
     resume: 'Resume',
-    resumeHint: 'You get four beats to come back in. Quitting discards this run.',
+    resumeHint: 'Resume counts you back in. Quit discards this run.',
     quit: 'Quit',
     ready: 'Ready?',
     start: 'Start',

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { motifOf } from '../../content/motif';
@@ -7,7 +7,7 @@ import { formatNumber } from '../../i18n/format';
 import { Icon } from '../../ui/Icon';
 import { RhythmRing } from '../../ui/RhythmRing';
 import { Text } from '../../ui/Text';
-import { radius, space, useColors } from '../../ui/theme';
+import { radius, space, typeScale, useColors } from '../../ui/theme';
 
 interface Props {
   drill: Drill;
@@ -16,12 +16,11 @@ interface Props {
   onPress: () => void;
 }
 
-const BADGE_SIZE = 40;
+const BADGE_SIZE = 32;
 
 export function DrillCard({ drill, locked, todaysBest, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const motif = useMemo(() => motifOf(drill), [drill]);
   return (
     <Pressable
       role="button"
@@ -29,9 +28,18 @@ export function DrillCard({ drill, locked, todaysBest, onPress }: Props): ReactE
       onPress={onPress}
       style={({ pressed }) => [styles.card, { backgroundColor: pressed ? colors.raised : colors.surface }]}
     >
-      <RhythmRing bar={motif} size={72} />
+      <RhythmRing bar={motifOf(drill)} size={72} />
       <View style={styles.words}>
-        <Text variant="grade">{t(`drills.${drill.difficulty}.name`)}</Text>
+        <View style={styles.name}>
+          <Text variant="grade">{t(`drills.${drill.difficulty}.name`)}</Text>
+          <View style={[styles.badge, { backgroundColor: locked ? colors.raised : colors.text }]}>
+            {locked ? (
+              <Icon name="lock" size={18} />
+            ) : (
+              <Icon name="play" size={18} color="background" filled />
+            )}
+          </View>
+        </View>
         <Text variant="label" color="muted">
           {t(`drills.${drill.difficulty}.about`)}
         </Text>
@@ -50,9 +58,6 @@ export function DrillCard({ drill, locked, todaysBest, onPress }: Props): ReactE
           )}
         </View>
       </View>
-      <View style={[styles.badge, { backgroundColor: locked ? colors.raised : colors.text }]}>
-        {locked ? <Icon name="lock" size={20} /> : <Icon name="play" size={20} color="background" filled />}
-      </View>
     </Pressable>
   );
 }
@@ -61,17 +66,20 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.m,
-    padding: space.l,
+    gap: space.l,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
     borderRadius: radius.m,
   },
   words: { flex: 1 },
+  name: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   best: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
+    alignContent: 'center',
     columnGap: space.s,
-    marginTop: space.xs,
+    minHeight: typeScale.heading.lineHeight,
   },
   badge: {
     width: BADGE_SIZE,

@@ -75,7 +75,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: space.m,
+    columnGap: space.xl,
+    rowGap: space.xs,
   },
   figure: {
     flexDirection: 'row',
@@ -84,7 +85,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: space.s,
   },
-  week: { flexDirection: 'row', gap: space.xs },
+  week: { flexDirection: 'row', flexGrow: 1, maxWidth: 288, justifyContent: 'space-between', gap: 2 },
   day: { alignItems: 'center', gap: space.xs },
   dot: {
     width: DOT_SIZE,

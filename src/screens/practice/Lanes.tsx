@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
     height: LINE_THICKNESS,
   },
   popups: { position: 'absolute', left: 0, right: 0, bottom: BELOW_LINE + space.xl },
-  countdown: { position: 'absolute', left: 0, right: 0, bottom: BELOW_LINE },
+  // Faint enough for the first note to stand out as it falls past.
+  countdown: { position: 'absolute', left: 0, right: 0, bottom: BELOW_LINE, opacity: 0.7 },
 });

@@ -29,7 +29,7 @@ export function Pads({ run }: { run: Run }): ReactElement {
           <View key={hand} testID={`pad-${hand}`} style={styles.pad}>
             <PadFace hand={hand} shape={shape} />
             <Stroke run={run} hand={hand}>
-              <PadFace hand={hand} shape={shape} lit />
+              {hand === 'any' ? <Glow shape={shape} /> : <PadFace hand={hand} shape={shape} lit />}
             </Stroke>
           </View>
         );
@@ -45,6 +45,12 @@ function Stroke({ run, hand, children }: { run: Run; hand: Hand; children: React
       {children}
     </Flash>
   );
+}
+
+/** The whole drum in full colour would strobe in fast passages. */
+function Glow({ shape }: { shape: ViewStyle }): ReactElement {
+  const { text } = useColors();
+  return <View style={[styles.face, shape, { backgroundColor: text, borderColor: text, opacity: 0.22 }]} />;
 }
 
 function PadFace({ hand, shape, lit }: { hand: Hand; shape: ViewStyle; lit?: boolean }): ReactElement {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Hand } from '../../core/piece';
 import { keyboard } from '../../ui/input/keyboard';
+import { TouchShield } from '../../ui/input/TouchShield';
 import { TouchSurface } from '../../ui/input/TouchSurface';
 import { COLUMN_WIDTH, space } from '../../ui/theme';
 import { Lanes } from './Lanes';
@@ -53,6 +54,7 @@ export function Practice(options: SessionOptions): ReactElement {
         </View>
       </View>
       <SessionSheet {...session} />
+      {state.context.loss && <TouchShield />}
     </View>
   );
 }

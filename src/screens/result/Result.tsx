@@ -40,7 +40,7 @@ export function Result({ attempt, piece, onRetry, onBack }: Props): ReactElement
     <>
       <Screen testID="result-screen" footer={actions}>
         <UnsavedWarning attemptId={attempt.id} />
-        <View>
+        <View style={styles.heading}>
           <Text role="heading" variant="grade" centred>
             {pieceTitle(t, piece)}
           </Text>
@@ -62,6 +62,7 @@ export function Result({ attempt, piece, onRetry, onBack }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
+  heading: { paddingVertical: space.s },
   actions: { flexDirection: 'row', gap: space.m },
   action: { flex: 1 },
 });
