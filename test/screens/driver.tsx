@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { AppState, BackHandler, Dimensions, Linking } from 'react-native';
+import { App } from '../../src/app/App';
+import { createFakeAudio } from '../fakes/audioEngine';
+import { createFakeStorage } from '../fakes/storage';
+
+const { width, height } = Dimensions.get('window');
+
+export const fingerOn = (side, timestamp, identifier = 0) => ({
+  identifier,
+  timestamp,
+  pageX: side === 'L' ? width * 0.25 : width * 0.75,
+  pageY: height - 100,
+});
+
+export const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function press(testId) {
+  await fireEvent.press(screen.getByTestId(testId));
+  await wait(0);
+}
+
+const wordsOf = node => (typeof node === 'string' ? [node] : node.children.flatMap(wordsOf));
+export const textOf = testId => wordsOf(screen.getByTestId(testId)).join(' ');
+export const isShown = testId => screen.queryByTestId(testId) !== null;
+
+export const touchStart = (changedTouches, touches = changedTouches) =>
+  fireEvent(screen.getByTestId('touch-surface'), 'touchStart', {
+    timeStamp: changedTouches[0].timestamp,
+    nativeEvent: { ...changedTouches[0], changedTouches, touches },
+  });
+
+/** Stands in for the system as the sender of one kind of event. */
+function senderOf(module) {
+  const listeners = new Set();
+  jest.spyOn(module, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return event => act(() => listeners.forEach(listener => listener(event)));
+}
+
+/** Starts the phone app's own screens on a fake audio clock. */
+export async function launch({
+  storage = createFakeStorage(),
+  state = {},
+  link = null,
+  openStorage = async () => storage,
+} = {}) {
+  Object.entries(state).forEach(([key, value]) => storage.put('state', key, value));
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link && `rhythmtrainer://${link}`);
+  const audio = createFakeAudio();
+  const app = {
+    audio,
+    storage,
+    commits: 0,
+    wakeLocks: 0,
+    setAppState: senderOf(AppState),
+    pressSystemBack: senderOf(BackHandler),
+    /** Times count from the beat after the newest count-in, as it is heard. */
+    hostTimeOf(timeMs) {
+      const [first, second] = audio.stream.scheduled;
+      return first.heardAt + 4 * (second.heardAt - first.heardAt) + timeMs;
+    },
+    until: timeMs => wait(Math.max(0, Math.ceil(app.hostTimeOf(timeMs) - audio.now()))),
+    async tap(side, timeMs, { deliveredAfterMs = 0 } = {}) {
+      await app.until(timeMs + deliveredAfterMs);
+      await touchStart([fingerOn(side, app.hostTimeOf(timeMs))]);
+    },
+    async playToResult() {
+      for (let seconds = 0; seconds < 70 && !isShown('result-screen'); seconds += 2) await wait(2000);
+    },
+  };
+  const keepAwake = () => {
+    app.wakeLocks++;
+    return () => app.wakeLocks--;
+  };
+  await render(
+    <Profiler id="app" onRender={() => app.commits++}>
+      <App services={{ audio, openStorage, keepAwake, newUuid: randomUUID }} />
+    </Profiler>,
+  );
+  await wait(0);
+  return app;
+}
+
+export async function startDrill(id, options) {
+  const app = await launch(options);
+  await press(id);
+  return app;
+}

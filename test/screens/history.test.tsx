@@ -1,0 +1,93 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeStorage } from '../fakes/storage';
+import { planOf } from '../fixtures';
+import { isShown, launch, press, startDrill, textOf, wait } from './driver';
+
+test('midnight: a drill counts for the day it started, and the streak stands until a day is missed', async () => {
+  jest.setSystemTime(new Date('2027-01-07T23:59:30'));
+  const app = await startDrill('drill-easy');
+  await app.playToResult();
+  expect(app.storage.values('attempts')).toMatchObject([{ localDate: '2027-01-07' }]);
+  await press('result-back');
+
+  jest.setSystemTime(new Date('2027-01-08T08:00'));
+  await app.setAppState('active');
+  expect([textOf('home-streak'), textOf('best-easy')]).toEqual(['1', '—']);
+  jest.setSystemTime(new Date('2027-01-09T08:00'));
+  await app.setAppState('active');
+  expect(textOf('home-streak')).toBe('0');
+});
+
+test('Result does not open until the attempt is stored', async () => {
+  const app = await startDrill('drill-easy');
+  const { write } = app.storage;
+  let finishWriting;
+  app.storage.write = records => new Promise(resolve => (finishWriting = () => resolve(write(records))));
+  await app.until(65_000);
+  expect(isShown('result-screen')).toBe(false);
+  finishWriting();
+  await app.playToResult();
+  expect(textOf('result-score')).toBe('0');
+});
+
+test('a failed save is shown with the result, and can be repeated', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const app = await startDrill('drill-easy');
+  app.storage.writesLeft = 0;
+  await app.tap('L', 0);
+  await app.playToResult();
+  expect([isShown('result-unsaved'), textOf('result-score'), textOf('result-best')]).toEqual([
+    true,
+    '746',
+    '746',
+  ]);
+  app.storage.writesLeft = Infinity;
+  await press('result-save');
+  expect(isShown('result-unsaved')).toBe(false);
+  expect(app.storage.values('attempts')).toMatchObject([{ score: 746 }]);
+});
+
+test('storage that cannot be opened is reported, and can be tried again', async () => {
+  const openStorage = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('Locked'))
+    .mockResolvedValue(createFakeStorage());
+  await launch({ openStorage });
+  expect(screen.getByText('Your history could not be opened')).toBeOnTheScreen();
+  await fireEvent.press(screen.getByText('Try again'));
+  await wait(0);
+  expect(textOf('home-streak')).toBe('0');
+});
+
+test('a lesson earns stars but no streak, and Retry keeps its tempo', async () => {
+  const app = await launch({ link: 'practice/basics-01?bpm=150' });
+  expect(app.audio.streams).toEqual([]);
+  await press('practice-start');
+  for (const [index, note] of planOf('basics-01', 150).notes.entries()) {
+    await app.tap('L', note.timeMs + (index < 7 ? 45 : 0));
+  }
+  await app.playToResult();
+  expect([textOf('result-score'), textOf('result-stars')]).toEqual(['93,000', '3']);
+
+  await press('result-retry');
+  expect(screen.getByText('150 BPM')).toBeOnTheScreen();
+  await app.playToResult();
+  expect([textOf('result-score'), textOf('result-stars'), textOf('result-best')]).toEqual([
+    '0',
+    '0',
+    '93,000',
+  ]);
+  await press('result-back');
+  expect(textOf('home-streak')).toBe('0');
+});
+
+test.each([
+  ['result/no-such-attempt', 'This result is not here'],
+  ['practice/no-such-piece', 'There is nothing at this address'],
+  ['no/such/screen', 'There is nothing at this address'],
+])('the link %s says what is missing and leads Home', async (link, message) => {
+  await launch({ link });
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  await fireEvent.press(screen.getByText('Go to Home'));
+  expect(isShown('home-screen')).toBe(true);
+});

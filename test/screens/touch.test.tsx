@@ -1,0 +1,99 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fingerOn, isShown, startDrill, textOf, touchStart, wait } from './driver';
+
+describe('second finger lost: left held from 0 and right down at 4 are two Perfects', () => {
+  const SHAPES = {
+    async Android(left, right) {
+      await touchStart([{ ...left, locationX: left.pageX }]);
+      await touchStart([{ ...right, locationX: 10 }], [left, right]);
+    },
+    // Fingers that arrive together come in one event, whose top-level fields are those of only one.
+    iOS: (left, right) => touchStart([right, left]),
+    async 'iOS, delivered twice'(left, right) {
+      await touchStart([right, left]);
+      await touchStart([right, left]);
+    },
+    async browser(...fingers) {
+      for (const { timestamp, ...touch } of fingers) {
+        const nativeEvent = { changedTouches: { 0: touch, length: 1 } };
+        const surface = screen.getByTestId('touch-surface');
+        await fireEvent(surface, 'pointerDown', {
+          timeStamp: timestamp,
+          nativeEvent: { ...touch, pointerType: 'touch', button: 0 },
+        });
+        await fireEvent(surface, 'touchStart', { timeStamp: timestamp, nativeEvent });
+      }
+    },
+  };
+
+  test.each(Object.keys(SHAPES))('%s', async shape => {
+    const app = await startDrill('drill-normal');
+    await app.until(20);
+    await SHAPES[shape](fingerOn('L', app.hostTimeOf(0), 0), fingerOn('R', app.hostTimeOf(4), 1));
+    expect([textOf('feedback-L'), textOf('feedback-R')]).toEqual(['Perfect 0 ms', 'Perfect +4 ms late']);
+    expect(app.audio.stream.played).toHaveLength(2);
+  });
+});
+
+test('frame-time grading: a touch stamped +25 and delivered 40 ms later is Perfect, +25', async () => {
+  const app = await startDrill('drill-easy');
+  await app.tap('L', 25, { deliveredAfterMs: 40 });
+  expect(textOf('feedback-any')).toBe('Perfect +25 ms late');
+});
+
+test('late delivery: a touch stamped +90 and delivered 200 ms later is Good in the result', async () => {
+  const app = await startDrill('drill-easy');
+  await app.tap('L', 90, { deliveredAfterMs: 200 });
+  await app.playToResult();
+  expect(['good', 'miss', 'mean', 'consistency'].map(name => textOf(`result-${name}`))).toEqual([
+    '1',
+    '133',
+    '—',
+    '—',
+  ]);
+});
+
+test('colour alone: every grade, and early and late, come with their words', async () => {
+  const app = await startDrill('drill-easy');
+  const popups = [];
+  for (const timeMs of [-8, 600 + 45, 1200 - 80, 1800 + 150, 2100]) {
+    await app.tap('L', timeMs);
+    popups.push(textOf('feedback-any'));
+  }
+  expect(popups).toEqual([
+    'Perfect −8 ms early',
+    'Great +45 ms late',
+    'Good −80 ms early',
+    'Miss +150 ms late',
+    'Extra',
+  ]);
+});
+
+test('the lanes take touches, and the header does not', async () => {
+  const app = await startDrill('drill-normal');
+  await app.until(0);
+  const stamp = app.hostTimeOf(0);
+  await touchStart([
+    { ...fingerOn('L', stamp), pageY: 100 },
+    { ...fingerOn('R', stamp, 1), pageY: 30 },
+  ]);
+  expect([isShown('feedback-L'), isShown('feedback-R')]).toEqual([true, false]);
+});
+
+test('frames with no tap, Miss or count-in number cause no React commit', async () => {
+  const app = await startDrill('drill-easy');
+  await fireEvent(screen.getByTestId('lanes'), 'layout', {
+    nativeEvent: { layout: { width: 358, height: 480 } },
+  });
+  expect(screen.getAllByTestId('note-any')).toHaveLength(134);
+  await app.until(-2410);
+
+  const framesWithCommits = [];
+  for (let frameMs = -2400; frameMs <= 2000; frameMs += 10) {
+    const before = app.commits;
+    await (frameMs === 610 ? app.tap('L', frameMs) : wait(10));
+    if (app.commits > before) framesWithCommits.push(frameMs);
+  }
+  const countIn = [-2400, -1800, -1200, -600, 0];
+  expect(framesWithCommits).toEqual([...countIn, 150, 610, 1350, 1950]);
+});
