@@ -21,6 +21,12 @@ const BROWSERS = {
     baseLatencyMs: latencyMs,
     outputLatencyMs: 0,
   }),
+  'WebKitGTK, whose host times run at double speed': ({ renderedMs, latencyMs }) => ({
+    outputStreamMs: renderedMs,
+    outputHostMs: STARTED_AT + 2 * renderedMs,
+    baseLatencyMs: latencyMs,
+    outputLatencyMs: 0,
+  }),
   'a browser whose timestamps stay at zero': ({ latencyMs }) => ({
     outputStreamMs: 0,
     outputHostMs: 0,

@@ -21,6 +21,7 @@ export interface BrowserClock {
 
 const WARM_UP_READINGS = 7;
 const ENVELOPE_READINGS = 50;
+const MAX_DRIFT_RATE = 0.25;
 const WAIT_FOR_TIMESTAMPS_MS = 1000;
 // Firefox and Safari round their clocks to 1 ms.
 const CLOCK_GRAIN_MS = 2;
@@ -29,14 +30,15 @@ const renderedZero = (reading: ClockReading): number => reading.hostMs - reading
 const reportedZero = (reading: ClockReading): number => reading.outputHostMs - reading.outputStreamMs;
 
 /**
- * Firefox takes the latency off both halves of its timestamps, so it cancels.
- * Older Safari's barely advance. Both show in the readings, so no browser is named.
+ * Firefox takes the latency off both halves of its timestamps, so it cancels. In older Safari one half
+ * barely advances, and in WebKitGTK the other runs at double speed. All of it shows in the readings.
  */
 function timestampsMakeSense(readings: readonly ClockReading[]): boolean {
-  const advance = (values: number[]): number => Math.max(...values) - Math.min(...values);
-  const keepsPace =
-    advance(readings.map(reading => reading.outputStreamMs)) >
-    advance(readings.map(reading => reading.renderedMs)) / 2;
+  const driftRates = readings.flatMap((reading, index) => {
+    const next = readings[index + 1];
+    return next ? (reportedZero(next) - reportedZero(reading)) / (next.hostMs - reading.hostMs) : [];
+  });
+  const keepsPace = Math.abs(median(driftRates)) < MAX_DRIFT_RATE;
   const impliedLatency = median(readings.map(reading => reportedZero(reading) - renderedZero(reading)));
   const statedLatency = median(readings.map(reading => reading.outputLatencyMs));
   return keepsPace && impliedLatency > Math.max(CLOCK_GRAIN_MS, statedLatency / 2);
