@@ -2,6 +2,8 @@ import fastifyCompress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import fastify, { type FastifyInstance } from 'fastify';
 
+const FILE_ADDRESS = /^[^?]*\.\w+(\?|$)/;
+
 export async function buildApp(webRoot: string): Promise<FastifyInstance> {
   const app = fastify();
   await app.register(fastifyCompress);
@@ -14,9 +16,9 @@ export async function buildApp(webRoot: string): Promise<FastifyInstance> {
     }
   });
 
-  // Every address of the app is the same page. A missing script stays a 404.
+  // Every address of the app is the same page. A missing file stays a 404.
   app.setNotFoundHandler((request, reply) => {
-    const isPage = ['GET', 'HEAD'].includes(request.method) && !request.url.startsWith('/assets/');
+    const isPage = ['GET', 'HEAD'].includes(request.method) && !FILE_ADDRESS.test(request.url);
     return isPage ? reply.sendFile('index.html') : reply.code(404).send({ message: 'Not found' });
   });
 

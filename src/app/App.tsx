@@ -29,13 +29,10 @@ function StartUp({ services }: { services: Services }): ReactElement | null {
 
   useEffect(() => {
     if (!isLoading) return;
-    services
-      .openStorage()
-      .then(loadStores)
-      .then(
-        stores => setApp({ ...services, ...stores }),
-        () => setApp('failed'),
-      );
+    loadStores(services.storage).then(
+      stores => setApp({ ...services, ...stores }),
+      () => setApp('failed'),
+    );
   }, [services, isLoading]);
 
   if (isLoading) return null;

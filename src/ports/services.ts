@@ -7,7 +7,7 @@ export type KeepAwake = () => () => void;
 /** All that the app needs from the device. The entry files choose what implements it. */
 export interface Services {
   audio: AudioEngine;
-  openStorage: () => Promise<Storage>;
+  storage: Storage;
   keepAwake: KeepAwake;
   newUuid: () => string;
 }

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { offsetFrom } from '../core/grades';
 import { countdownAt, leadInTo, resumeBeat } from '../core/leadIn';
 import type { Hand } from '../core/piece';
 import type { Plan } from '../core/plan';
@@ -32,7 +33,7 @@ interface Take {
   endSeenAtMs?: number;
 }
 
-const SCHEDULING_MARGIN_MS = 150;
+const SCHEDULING_MARGIN_MS = 100;
 // A tap that was stamped in time may still be on its way when the piece ends.
 const LATE_DELIVERY_GRACE_MS = 300;
 const PLAYHEAD_TOLERANCE_MS = 2;
@@ -87,7 +88,7 @@ export function createRun(plan: Plan, countdownOn: boolean): Run {
       }
       const timeMs = take.pieceTimeAt(stampMs);
       // The judge gets bounces too: delivered out of order, the one that looks like a bounce is the tap.
-      const outcome = Math.round(timeMs) <= Math.ceil(plan.endMs) ? liveJudge.tap(hand, timeMs) : null;
+      const outcome = offsetFrom(plan.endMs, timeMs) <= 0 ? liveJudge.tap(hand, timeMs) : null;
       if (isStroke) view.setState(shown => ({ ...afterTap(shown, hand, outcome), hits: liveJudge.hits() }));
     },
 

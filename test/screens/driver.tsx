@@ -43,12 +43,7 @@ function senderOf(module) {
 }
 
 /** Starts the phone app's own screens on a fake audio clock. */
-export async function launch({
-  storage = createFakeStorage(),
-  state = {},
-  link = null,
-  openStorage = async () => storage,
-} = {}) {
+export async function launch({ storage = createFakeStorage(), state = {}, link = null } = {}) {
   Object.entries(state).forEach(([key, value]) => storage.put('state', key, value));
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link && `rhythmtrainer://${link}`);
   const audio = createFakeAudio();
@@ -79,7 +74,7 @@ export async function launch({
   };
   await render(
     <Profiler id="app" onRender={() => app.commits++}>
-      <App services={{ audio, openStorage, keepAwake, newUuid: randomUUID }} />
+      <App services={{ audio, storage, keepAwake, newUuid: randomUUID }} />
     </Profiler>,
   );
   await wait(0);

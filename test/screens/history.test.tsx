@@ -48,11 +48,9 @@ test('a failed save is shown with the result, and can be repeated', async () => 
 });
 
 test('storage that cannot be opened is reported, and can be tried again', async () => {
-  const openStorage = jest
-    .fn()
-    .mockRejectedValueOnce(new Error('Locked'))
-    .mockResolvedValue(createFakeStorage());
-  await launch({ openStorage });
+  const storage = createFakeStorage();
+  jest.spyOn(storage, 'read').mockRejectedValueOnce(new Error('Locked'));
+  await launch({ storage });
   expect(screen.getByText('Your history could not be opened')).toBeOnTheScreen();
   await fireEvent.press(screen.getByText('Try again'));
   await wait(0);
