@@ -12,15 +12,13 @@ import { useColors, useIsDark } from '../ui/theme';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-const parseTempo = (text: string): number | undefined => Math.round(Number(text)) || undefined;
-
 const linking: LinkingOptions<Routes> = {
   prefixes: ['rhythmtrainer://'],
   config: {
     initialRouteName: 'Home',
     screens: {
       Home: '',
-      Practice: { path: 'practice/:pieceId', parse: { bpm: parseTempo } },
+      Practice: 'practice/:pieceId',
       Result: 'result/:attemptId',
       Premium: 'premium',
       NotFound: '*',

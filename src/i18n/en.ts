@@ -25,9 +25,9 @@ export const en = {
     offsetLate: '{{offset}} late',
   },
   drills: {
-    easy: { name: 'Easy', title: 'Easy drill', about: 'Quarters, eighths and triplets, with one hand' },
+    easy: { name: 'Easy', title: 'Easy drill', about: 'One hand, quarters to triplets' },
     normal: { name: 'Normal', title: 'Normal drill', about: 'A different rhythm in each hand' },
-    hard: { name: 'Hard', title: 'Hard drill', about: 'Threes and sixes, hand against hand' },
+    hard: { name: 'Hard', title: 'Hard drill', about: 'Threes, sixes and cross-rhythms' },
   },
   basics: {
     halfNotes: 'Half notes',

@@ -2,7 +2,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type Routes = {
   Home: undefined;
-  Practice: { pieceId: string; bpm?: number };
+  /** From a link, the tempo is whatever text it held. */
+  Practice: { pieceId: string; bpm?: number | string };
   Result: { attemptId: string };
   Premium: undefined;
   NotFound: undefined;

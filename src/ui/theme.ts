@@ -51,7 +51,7 @@ const bold: TextStyle = { fontFamily: 'BarlowSemiCondensed-Bold', fontVariant: [
 const medium: TextStyle = { fontFamily: 'BarlowSemiCondensed-Medium', fontVariant: ['tabular-nums'] };
 
 export const typeScale = {
-  countdown: { ...bold, fontSize: 112, lineHeight: 120 },
+  countdown: { ...bold, fontSize: 88, lineHeight: 96 },
   score: { ...bold, fontSize: 56, lineHeight: 60 },
   title: { ...bold, fontSize: 32, lineHeight: 38 },
   grade: { ...bold, fontSize: 24, lineHeight: 30 },

@@ -80,6 +80,15 @@ test('a lesson earns stars but no streak, and Retry keeps its tempo', async () =
 });
 
 test.each([
+  ['bpm=200', '180 BPM'],
+  ['bpm=fast', '90 BPM'],
+  ['bpm=70&bpm=80', '90 BPM'],
+])('a link with %s opens the lesson at %s', async (query, tempo) => {
+  await launch({ link: `practice/basics-03?${query}` });
+  expect(screen.getByText(tempo, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test.each([
   ['result/no-such-attempt', 'This result is not here'],
   ['practice/no-such-piece', 'There is nothing at this address'],
   ['no/such/screen', 'There is nothing at this address'],

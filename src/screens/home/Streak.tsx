@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: space.s,
   },
-  week: { flexDirection: 'row', flexGrow: 1, maxWidth: 288, justifyContent: 'space-between', gap: 2 },
+  week: { flexDirection: 'row', flexGrow: 1, justifyContent: 'space-between', gap: 2 },
   day: { alignItems: 'center', gap: space.xs },
   dot: {
     width: DOT_SIZE,

@@ -21,8 +21,8 @@ export const Lanes = memo(function Lanes({ run }: { run: Run }): ReactElement {
       {run.plan.lanes.map(hand => (
         <View key={hand} style={[styles.lane, { backgroundColor: colors.surface }]} />
       ))}
-      <Countdown run={run} />
       {lineY > 0 && <NoteStrip run={run} lineY={lineY} />}
+      <Countdown run={run} />
       <View testID="hit-line" style={[styles.hitLine, { backgroundColor: colors.text }]} />
       <View style={styles.popups}>
         {run.plan.lanes.map(hand => (
@@ -33,21 +33,23 @@ export const Lanes = memo(function Lanes({ run }: { run: Run }): ReactElement {
   );
 });
 
+/** On both sides, clear of the notes that fall between them. */
 function Countdown({ run }: { run: Run }): ReactElement | null {
   const { t } = useTranslation();
   const count = useStore(run.view, view => view.countdown);
   if (count === null) return null;
+  const numeral = {
+    variant: 'countdown',
+    centred: true,
+    allowFontScaling: false,
+    style: styles.numeral,
+    children: formatNumber(t, count),
+  } as const;
   return (
-    <Text
-      testID="countdown"
-      variant="countdown"
-      color="muted"
-      centred
-      allowFontScaling={false}
-      style={styles.countdown}
-    >
-      {formatNumber(t, count)}
-    </Text>
+    <View style={styles.countdown}>
+      <Text testID="countdown" {...numeral} />
+      <Text aria-hidden {...numeral} />
+    </View>
   );
 }
 
@@ -62,6 +64,12 @@ const styles = StyleSheet.create({
     height: LINE_THICKNESS,
   },
   popups: { position: 'absolute', left: 0, right: 0, bottom: BELOW_LINE + space.xl },
-  // Faint enough for the first note to stand out as it falls past.
-  countdown: { position: 'absolute', left: 0, right: 0, bottom: BELOW_LINE, opacity: 0.7 },
+  countdown: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  numeral: { width: '33%' },
 });

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
-import type { Hand } from '../../core/piece';
+import { clamp, type Hand } from '../../core/piece';
 import { beatsToMs, type TimedNote } from '../../core/plan';
 import type { Run } from '../../session/run';
 import { Glide } from '../../ui/motion/Glide';
 import { useColors, type Colors } from '../../ui/theme';
 
+const SMALLEST_NOTE = 12;
 const LARGEST_NOTE = 30;
 // Eighth notes, the closest that one hand plays on two pads, must not touch.
 const NOTE_SIZE_IN_BEATS = 0.38;
@@ -48,7 +49,10 @@ export function NoteStrip({ run, lineY }: { run: Run; lineY: number }): ReactEle
   const colors = useColors();
   const { bpm, beats, notes, endMs, lookAheadMs } = run.plan;
   const pointsPerMs = lineY / lookAheadMs;
-  const shapes = noteShapes(Math.min(LARGEST_NOTE, beatsToMs(NOTE_SIZE_IN_BEATS, bpm) * pointsPerMs), colors);
+  const shapes = noteShapes(
+    clamp(beatsToMs(NOTE_SIZE_IN_BEATS, bpm) * pointsPerMs, SMALLEST_NOTE, LARGEST_NOTE),
+    colors,
+  );
   return (
     <Glide
       playhead={run.playhead}

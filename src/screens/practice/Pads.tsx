@@ -16,7 +16,7 @@ const RIM = 3;
 /** The lower half of a drum, whole or split between the hands. */
 export function Pads({ run }: { run: Run }): ReactElement {
   const window = useWindowDimensions();
-  const height = clamp(window.height * SHARE_OF_SCREEN, 104, 220);
+  const height = clamp(window.height * SHARE_OF_SCREEN, keyboard.isLikely() ? 120 : 76, 220);
   const curve = Math.min(height * 0.7, window.width / 3);
   return (
     <View style={[styles.drum, { height }]}>
@@ -99,7 +99,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.m,
-    paddingBottom: space.l,
     borderWidth: RIM,
     borderRadius: radius.s,
   },

@@ -19,6 +19,6 @@ export function PracticeScreen({ route, navigation }: ScreenProps<'Practice'>): 
   if (locked) return null;
   // A link comes with no press, so the player is not ready and a browser allows no sound.
   const openedByLink = route.path !== undefined;
-  const bpm = tempoFor(piece, route.params.bpm);
+  const bpm = tempoFor(piece, Math.round(Number(route.params.bpm)) || undefined);
   return <Practice key={`${piece.id} ${bpm}`} piece={piece} bpm={bpm} startsAtOnce={!openedByLink} />;
 }

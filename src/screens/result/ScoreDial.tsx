@@ -8,8 +8,8 @@ import { Stars } from '../../ui/Stars';
 import { Text } from '../../ui/Text';
 import { space, useColors } from '../../ui/theme';
 
-const RADIUS = 124;
-const HEIGHT = 168;
+const RADIUS = 136;
+const HEIGHT = 178;
 const SWEEP = (7 / 6) * Math.PI;
 const STEPS = 50;
 
