@@ -14,7 +14,8 @@ export interface LiveJudge {
   settle(timeMs: number): TimedNote[];
   /** Until this time a tap is logged only if it plays an open note. */
   forgiveStraysUntil(timeMs: number): void;
-  hits(): Judgement['hits'];
+  /** Notes that were hit or settled. */
+  spent(): ReadonlySet<TimedNote>;
   taps(): TapLog;
 }
 
@@ -59,7 +60,7 @@ export function createLiveJudge(notes: readonly TimedNote[]): LiveJudge {
     forgiveStraysUntil(timeMs) {
       forgivenUntilMs = Math.max(forgivenUntilMs, timeMs);
     },
-    hits: () => judgement.hits,
+    spent: () => new Set([...judgement.hits.keys(), ...settled]),
     taps: () => withoutBounces(contacts),
   };
 }

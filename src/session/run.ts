@@ -70,7 +70,7 @@ export function createRun(plan: Plan, countdownOn: boolean): Run {
       followClock(nowMs - timeMs);
       const countdown = countdownAt(timeMs, leadIn);
       if (countdown !== view.getState().countdown) view.setState({ countdown });
-      for (const note of liveJudge.newlyMissed(timeMs)) view.setState(shown => afterMiss(shown, note.hand));
+      for (const note of liveJudge.newlyMissed(timeMs)) view.setState(shown => afterMiss(shown, note));
 
       if (timeMs < leadIn.endMs) return 'leadIn';
       if (timeMs < plan.endMs) return 'playing';
@@ -89,7 +89,7 @@ export function createRun(plan: Plan, countdownOn: boolean): Run {
       const timeMs = take.pieceTimeAt(stampMs);
       // The judge gets bounces too: delivered out of order, the one that looks like a bounce is the tap.
       const outcome = offsetFrom(plan.endMs, timeMs) <= 0 ? liveJudge.tap(hand, timeMs) : null;
-      if (isStroke) view.setState(shown => ({ ...afterTap(shown, hand, outcome), hits: liveJudge.hits() }));
+      if (isStroke) view.setState(shown => ({ ...afterTap(shown, hand, outcome), spent: liveJudge.spent() }));
     },
 
     pause(nowMs) {
@@ -97,8 +97,8 @@ export function createRun(plan: Plan, countdownOn: boolean): Run {
       const timeMs = Math.min(take.pieceTimeAt(nowMs), plan.endMs);
       take = undefined;
       playhead.setState({ fromMs: Math.max(timeMs, leadIn.startMs), zeroHostMs: null });
-      view.setState({ countdown: null });
       const [firstOpen] = liveJudge.settle(timeMs);
+      view.setState({ countdown: null, spent: liveJudge.spent() });
       // A pause in the count-in goes back to the same entry, not to an earlier one.
       const reachedMs = Math.max(timeMs, leadIn.endMs);
       leadIn = leadInTo(resumeBeat(reachedMs, firstOpen?.timeMs ?? Infinity, plan.beats), plan, true);

@@ -1,6 +1,7 @@
 import type { Grade } from '../core/grades';
-import type { Hit, Judgement } from '../core/judge';
+import type { Hit } from '../core/judge';
 import type { Hand } from '../core/piece';
+import type { TimedNote } from '../core/plan';
 
 export interface Feedback {
   /** Rises with each popup of a lane, so that the same verdict twice shows twice. */
@@ -17,7 +18,10 @@ export interface RunView {
   feedback: Partial<Record<Hand, Feedback>>;
   /** Newest first. */
   recentOffsetsMs: readonly number[];
-  hits: Judgement['hits'];
+  /** Notes that are no longer drawn: those played, and those missed before a pause. */
+  spent: ReadonlySet<TimedNote>;
+  /** The time of the furthest note that has been played or missed. */
+  reachedMs: number;
 }
 
 const RECENT_TAPS = 8;
@@ -27,7 +31,8 @@ export const EMPTY_VIEW: RunView = {
   strokes: { L: 0, R: 0, any: 0 },
   feedback: {},
   recentOffsetsMs: [],
-  hits: new Map(),
+  spent: new Set(),
+  reachedMs: 0,
 };
 
 function withFeedback(
@@ -40,7 +45,9 @@ function withFeedback(
   return { ...view, feedback: { ...view.feedback, [hand]: { serial, verdict, offsetMs } } };
 }
 
-export const afterMiss = (view: RunView, hand: Hand): RunView => withFeedback(view, hand, 'miss', null);
+export function afterMiss(view: RunView, note: TimedNote): RunView {
+  return { ...withFeedback(view, note.hand, 'miss', null), reachedMs: Math.max(view.reachedMs, note.timeMs) };
+}
 
 export function afterTap(view: RunView, hand: Hand, outcome: Hit | 'stray' | null): RunView {
   const struck = { ...view, strokes: { ...view.strokes, [hand]: view.strokes[hand] + 1 } };
@@ -49,5 +56,6 @@ export function afterTap(view: RunView, hand: Hand, outcome: Hit | 'stray' | nul
   return {
     ...withFeedback(struck, hand, outcome.grade, outcome.offsetMs),
     recentOffsetsMs: [outcome.offsetMs, ...view.recentOffsetsMs].slice(0, RECENT_TAPS),
+    reachedMs: Math.max(view.reachedMs, outcome.timeMs - outcome.offsetMs),
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { clamp, type Hand } from '../../core/piece';
@@ -14,6 +14,8 @@ const NOTE_SIZE_IN_BEATS = 0.38;
 // Close together, so that three against four reads as one figure.
 const FROM_CENTRE_IN_NOTES = 1.3;
 const BAR_NOTE_HEIGHT = 8;
+// Behind for a resume's count-in. Ahead for the view, with a bar to spare for a stall.
+const DRAWN_BARS = [-1, 0, 1, 2, 3];
 const RUN_OUT_MS = 1000;
 
 function noteShapes(size: number, colors: Colors): Record<Hand, ViewStyle> {
@@ -44,15 +46,15 @@ function noteShapes(size: number, colors: Colors): Record<Hand, ViewStyle> {
   };
 }
 
-/** The whole piece, drawn once above the line and moved as one. */
+/**
+ * The bars around the player, moved as one. Drawing all of them would slow every repaint. The range follows
+ * the last judged note, not the clock, so it changes only when a tap or a Miss renders anyway.
+ */
 export function NoteStrip({ run, lineY }: { run: Run; lineY: number }): ReactElement {
-  const colors = useColors();
-  const { bpm, beats, notes, endMs, lookAheadMs } = run.plan;
+  const { bpm, beatsPerBar, endMs, lookAheadMs } = run.plan;
   const pointsPerMs = lineY / lookAheadMs;
-  const shapes = noteShapes(
-    clamp(beatsToMs(NOTE_SIZE_IN_BEATS, bpm) * pointsPerMs, SMALLEST_NOTE, LARGEST_NOTE),
-    colors,
-  );
+  const reachedBar = useStore(run.view, view => Math.floor(view.reachedMs / beatsToMs(beatsPerBar, bpm)));
+  const bars = DRAWN_BARS.map(distance => reachedBar + distance).filter(bar => bar >= 0);
   return (
     <Glide
       playhead={run.playhead}
@@ -61,7 +63,29 @@ export function NoteStrip({ run, lineY }: { run: Run; lineY: number }): ReactEle
       untilMs={endMs + RUN_OUT_MS}
       style={[styles.across, { top: lineY }]}
     >
-      {beats.map(({ timeMs, startsBar }) => (
+      {bars.map(bar => (
+        <Bar key={bar} run={run} bar={bar} pointsPerMs={pointsPerMs} />
+      ))}
+    </Glide>
+  );
+}
+
+interface BarProps {
+  run: Run;
+  bar: number;
+  pointsPerMs: number;
+}
+
+const Bar = memo(function Bar({ run, bar, pointsPerMs }: BarProps): ReactElement {
+  const colors = useColors();
+  const { bpm, beatsPerBar, beats, notes } = run.plan;
+  const isInBar = ({ timeMs }: { timeMs: number }): boolean =>
+    timeMs >= beatsToMs(bar * beatsPerBar, bpm) && timeMs < beatsToMs((bar + 1) * beatsPerBar, bpm);
+  const noteSize = clamp(beatsToMs(NOTE_SIZE_IN_BEATS, bpm) * pointsPerMs, SMALLEST_NOTE, LARGEST_NOTE);
+  const shapes = noteShapes(noteSize, colors);
+  return (
+    <>
+      {beats.filter(isInBar).map(({ timeMs, startsBar }) => (
         <View
           key={timeMs}
           style={[
@@ -71,7 +95,7 @@ export function NoteStrip({ run, lineY }: { run: Run; lineY: number }): ReactEle
           ]}
         />
       ))}
-      {notes.map((note, index) => (
+      {notes.filter(isInBar).map((note, index) => (
         <FallingNote
           key={index}
           run={run}
@@ -79,18 +103,18 @@ export function NoteStrip({ run, lineY }: { run: Run; lineY: number }): ReactEle
           style={{ ...shapes[note.hand], top: -note.timeMs * pointsPerMs }}
         />
       ))}
-    </Glide>
+    </>
   );
-}
+});
 
 function FallingNote({ run, note, style }: { run: Run; note: TimedNote; style: ViewStyle }): ReactElement {
-  const isPlayed = useStore(run.view, view => view.hits.has(note));
-  return <View testID={`note-${note.hand}`} style={[styles.note, style, isPlayed && styles.played]} />;
+  const isSpent = useStore(run.view, view => view.spent.has(note));
+  return <View testID={`note-${note.hand}`} style={[styles.note, style, isSpent && styles.spent]} />;
 }
 
 const styles = StyleSheet.create({
   across: { position: 'absolute', left: 0, right: 0 },
   line: { height: 2, marginTop: -1 },
   note: { position: 'absolute' },
-  played: { backgroundColor: 'transparent' },
+  spent: { backgroundColor: 'transparent' },
 });
