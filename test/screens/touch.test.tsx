@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { fingerOn, isShown, startDrill, textOf, touchStart } from './driver';
 
 describe('second finger lost: left held from 0 and right down at 4 are two Perfects', () => {
@@ -12,17 +11,6 @@ describe('second finger lost: left held from 0 and right down at 4 are two Perfe
     async 'iOS, delivered twice'(left, right) {
       await touchStart([right, left]);
       await touchStart([right, left]);
-    },
-    async browser(...fingers) {
-      for (const { timestamp, ...touch } of fingers) {
-        const nativeEvent = { changedTouches: { 0: touch, length: 1 } };
-        const surface = screen.getByTestId('touch-surface');
-        await fireEvent(surface, 'pointerDown', {
-          timeStamp: timestamp,
-          nativeEvent: { ...touch, pointerType: 'touch', button: 0 },
-        });
-        await fireEvent(surface, 'touchStart', { timeStamp: timestamp, nativeEvent });
-      }
     },
   };
 

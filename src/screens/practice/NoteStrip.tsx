@@ -58,7 +58,6 @@ export function NoteStrip({ run, lineY }: { run: Run; lineY: number }): ReactEle
   return (
     <Glide
       playhead={run.playhead}
-      axis="y"
       pointsPerMs={pointsPerMs}
       untilMs={endMs + RUN_OUT_MS}
       style={[styles.across, { top: lineY }]}

@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import type { Piece } from '../../content/pieces';
 import { pieceTitle } from '../../i18n/format';
 import type { Run } from '../../session/run';
 import { IconButton } from '../../ui/Button';
-import { Glide } from '../../ui/motion/Glide';
 import { Text } from '../../ui/Text';
 import { space, useColors } from '../../ui/theme';
 
@@ -19,9 +19,6 @@ export const HEADER_HEIGHT = 60;
 
 export function PracticeHeader({ piece, run, onPause }: Props): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
-  const [trackWidth, setTrackWidth] = useState(0);
-  const { bpm, endMs } = run.plan;
   return (
     <View style={styles.header}>
       <View style={styles.row}>
@@ -45,21 +42,21 @@ export function PracticeHeader({ piece, run, onPause }: Props): ReactElement {
           {pieceTitle(t, piece)}
         </Text>
         <Text variant="readout" color="muted" maxFontSizeMultiplier={1.2} style={[styles.side, styles.tempo]}>
-          {t('units.bpm', { value: bpm })}
+          {t('units.bpm', { value: run.plan.bpm })}
         </Text>
       </View>
-      <View
-        style={[styles.track, { backgroundColor: colors.raised }]}
-        onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}
-      >
-        <Glide
-          playhead={run.playhead}
-          axis="x"
-          pointsPerMs={trackWidth / endMs}
-          untilMs={endMs}
-          style={[styles.progress, { backgroundColor: colors.text }]}
-        />
-      </View>
+      <Progress run={run} />
+    </View>
+  );
+}
+
+function Progress({ run }: { run: Run }): ReactElement {
+  const colors = useColors();
+  const reachedMs = useStore(run.view, view => view.reachedMs);
+  const lastNoteMs = run.plan.notes.at(-1)?.timeMs ?? run.plan.endMs;
+  return (
+    <View style={[styles.track, { backgroundColor: colors.raised }]}>
+      <View style={{ width: `${(100 * reachedMs) / lastNoteMs}%`, backgroundColor: colors.text }} />
     </View>
   );
 }
@@ -70,6 +67,5 @@ const styles = StyleSheet.create({
   side: { width: 68 },
   title: { flex: 1, lineHeight: 22 },
   tempo: { textAlign: 'right', paddingRight: space.xs },
-  track: { height: 3, overflow: 'hidden' },
-  progress: { position: 'absolute', top: 0, bottom: 0, left: '-100%', width: '100%' },
+  track: { height: 3, flexDirection: 'row' },
 });

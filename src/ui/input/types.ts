@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 export interface KeyPress {
   /** The physical key, whatever the layout. */
   code: string;
@@ -8,4 +10,13 @@ export interface HardwareKeyboard {
   isLikely(): boolean;
   /** Takes these keys from the rest of the app, and drops their repeats, until the returned function is called. */
   capture(codes: readonly string[], onPress: (press: KeyPress) => void): () => void;
+}
+
+/** `stampMs` is when the contact happened, not when it was delivered. */
+export type ContactListener = (place: { pageX: number; pageY: number }, stampMs: number) => void;
+
+/** Fills its parent, and reports each finger or mouse button that goes down on it. */
+export interface ContactViewProps {
+  onContact: ContactListener;
+  children: ReactNode;
 }

@@ -7,8 +7,11 @@ export function Flash({ serial, holdMs, fadeMs, style, ...rest }: FlashProps): R
 
   useLayoutEffect(() => {
     if (serial === 0) return;
-    const duration = holdMs + fadeMs;
-    const animation = view.current?.animate({ opacity: [1, 1, 0], offset: [0, holdMs / duration] }, duration);
+    // Held by a delay, because each running animation is restyled before the next tap is delivered.
+    const animation = view.current?.animate(
+      { opacity: [1, 0] },
+      { delay: holdMs, duration: fadeMs, fill: 'backwards' },
+    );
     return () => animation?.cancel();
   }, [serial, holdMs, fadeMs]);
 

@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, useFrameCallback, useSharedValue } from 're
 import type { Playhead } from '../../core/playhead';
 import type { GlideProps } from './types';
 
-export function Glide({ playhead, axis, pointsPerMs, untilMs, style, ...rest }: GlideProps): ReactElement {
+export function Glide({ playhead, pointsPerMs, untilMs, style, ...rest }: GlideProps): ReactElement {
   const line = useSharedValue(playhead.getState());
   const frameHostMs = useSharedValue(0);
   const frames = useFrameCallback(({ timestamp }) => frameHostMs.set(timestamp), false);
@@ -21,7 +21,7 @@ export function Glide({ playhead, axis, pointsPerMs, untilMs, style, ...rest }: 
     const { fromMs, zeroHostMs } = line.get();
     const runningMs = zeroHostMs === null ? fromMs : frameHostMs.get() - zeroHostMs;
     const distance = Math.min(untilMs, Math.max(fromMs, runningMs)) * pointsPerMs;
-    return { transform: [axis === 'x' ? { translateX: distance } : { translateY: distance }] };
+    return { transform: [{ translateY: distance }] };
   });
 
   return <Animated.View style={[style, moved]} {...rest} />;

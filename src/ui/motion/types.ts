@@ -9,10 +9,9 @@ interface MotionProps {
   testID?: string;
 }
 
-/** Moves with piece time, off the JavaScript thread and without rendering. */
+/** Moves down with piece time, off the JavaScript thread and without rendering. */
 export interface GlideProps extends MotionProps {
   playhead: StoreApi<Playhead>;
-  axis: 'x' | 'y';
   pointsPerMs: number;
   untilMs: number;
 }
