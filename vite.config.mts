@@ -2,6 +2,7 @@ import react from '@vitejs/plugin-react';
 import { defineConfig, type UserConfig } from 'vite';
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
+const WEB_TWINS_FIRST = [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'];
 
 const server: UserConfig = {
   build: { outDir: 'dist/server', rolldownOptions: { output: { entryFileNames: '[name].mjs' } } },
@@ -11,9 +12,10 @@ const webApp = (mode: string): UserConfig => ({
   root: 'web',
   plugins: [react()],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions: WEB_TWINS_FIRST } } },
   resolve: {
     alias: { 'react-native': 'react-native-web' },
-    extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],
+    extensions: WEB_TWINS_FIRST,
   },
   build: {
     outDir: '../dist/web',
