@@ -41,6 +41,14 @@ test('a missed note stays missed, and taps in the new count-in are not extra', (
   expect(player.run.taps()).toEqual({});
 });
 
+test('playing a judged note again does not use up the open note just after it', () => {
+  const player = conduct(planOfBar('xx.. . . .', 180));
+  player.tap('any', -40);
+  player.pauseAndResume(20);
+  [0, 83].forEach(timeMs => player.tap('any', timeMs));
+  expect(player.result()).toMatchObject({ great: 1, perfect: 1, extraTaps: 0 });
+});
+
 test('pausing in a count-in returns to the same entry', () => {
   const player = conduct(planOfBar('. x . x'));
   player.pauseAndResume(-1500);

@@ -102,7 +102,7 @@ export function createRun(plan: Plan, countdownOn: boolean): Run {
       // A pause in the count-in goes back to the same entry, not to an earlier one.
       const reachedMs = Math.max(timeMs, leadIn.endMs);
       leadIn = leadInTo(resumeBeat(reachedMs, firstOpen?.timeMs ?? Infinity, plan.beats), plan, true);
-      liveJudge.forgiveStraysUntil(Math.max(timeMs, leadIn.endMs));
+      liveJudge.forgiveStraysUntil(reachedMs);
     },
 
     taps: () => liveJudge.taps(),
