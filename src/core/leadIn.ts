@@ -1,5 +1,5 @@
-import { beatAt, beatsToMs, type Pulse, type TimedBeat } from './plan';
-import { click, type TimedSound } from './sounds';
+import { beatAt, beatsToMs, clickOnBeat, type Pulse, type TimedBeat } from './plan';
+import { COUNT_IN_GAIN, type TimedSound } from './sounds';
 
 /** The beats before the player comes in, at the start and after each pause. */
 export interface LeadIn {
@@ -11,14 +11,12 @@ export interface LeadIn {
 
 const COUNTED_BEATS = 4;
 const SILENT_BEATS = 2;
-const COUNT_IN_GAIN = 1;
 
 export function leadInTo(entryBeat: number, pulse: Pulse, counted: boolean): LeadIn {
   const firstBeat = entryBeat - (counted ? COUNTED_BEATS : SILENT_BEATS);
-  const clicks = Array.from({ length: counted ? COUNTED_BEATS : 0 }, (_, index) => {
-    const { timeMs, startsBar } = beatAt(firstBeat + index, pulse);
-    return { ...click(startsBar, COUNT_IN_GAIN), timeMs };
-  });
+  const clicks = Array.from({ length: counted ? COUNTED_BEATS : 0 }, (_, index) =>
+    clickOnBeat(beatAt(firstBeat + index, pulse), COUNT_IN_GAIN),
+  );
   return { startMs: beatsToMs(firstBeat, pulse.bpm), endMs: beatsToMs(entryBeat, pulse.bpm), clicks };
 }
 

@@ -38,6 +38,10 @@ export function beatAt(index: number, { bpm, beatsPerBar }: Pulse): TimedBeat {
   return { timeMs: beatsToMs(index, bpm), startsBar: index % beatsPerBar === 0 };
 }
 
+export function clickOnBeat({ timeMs, startsBar }: TimedBeat, gain: number): TimedSound {
+  return { ...click(startsBar, gain), timeMs };
+}
+
 export function makePlan(rhythm: Rhythm, wantedBpm: number, clickGain = 0): Plan {
   const bpm = clamp(wantedBpm, MIN_BPM, MAX_BPM);
   const pulse = { bpm, beatsPerBar: rhythm.beatsPerBar };
@@ -51,7 +55,7 @@ export function makePlan(rhythm: Rhythm, wantedBpm: number, clickGain = 0): Plan
     lanes: lanesOf(notes),
     notes,
     beats,
-    sounds: clickedBeats.map(({ timeMs, startsBar }) => ({ ...click(startsBar, clickGain), timeMs })),
+    sounds: clickedBeats.map(beat => clickOnBeat(beat, clickGain)),
     endMs: Math.max(beatsToMs(length, bpm), (notes.at(-1)?.timeMs ?? 0) + MATCH_WINDOW_MS),
     lookAheadMs: beatsToMs(LOOK_AHEAD_BEATS + openingRest, bpm),
   };

@@ -13,6 +13,7 @@ export interface TimedSound extends Sound {
   timeMs: number;
 }
 
+export const COUNT_IN_GAIN = 1;
 const FAR_SIDE_GAIN = 0.6;
 
 export const SNARE: Record<Hand, Sound> = {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, space, useColors } from './theme';
+import { CENTRED_COLUMN, space, useColors } from './theme';
 
 interface Props {
   children: ReactNode;
@@ -29,7 +29,7 @@ export function Screen({ children, footer, testID }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', padding: space.l, gap: space.m },
+  column: { ...CENTRED_COLUMN, padding: space.l, gap: space.m },
   content: { flexGrow: 1 },
   footer: { paddingTop: space.s },
 });

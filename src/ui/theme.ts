@@ -45,7 +45,7 @@ export const HAND_COLOR = { L: 'left', R: 'right', any: 'text' } as const satisf
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32, huge: 48 } as const;
 export const radius = { s: 6, m: 12 } as const;
 export const TOUCH_TARGET = 48;
-export const COLUMN_WIDTH = 520;
+export const CENTRED_COLUMN = { width: '100%', maxWidth: 520, alignSelf: 'center' } as const;
 
 const bold: TextStyle = { fontFamily: 'BarlowSemiCondensed-Bold', fontVariant: ['tabular-nums'] };
 const medium: TextStyle = { fontFamily: 'BarlowSemiCondensed-Medium', fontVariant: ['tabular-nums'] };

@@ -1,4 +1,4 @@
-import { SNARE, click, type Sound } from '../../core/sounds';
+import { click, COUNT_IN_GAIN, SNARE, type Sound } from '../../core/sounds';
 import type { AudioEngine, AudioLoss, AudioStream } from '../../ports/audioEngine';
 import { getSample, SAMPLE_RATE } from '../../sound/samples';
 import { createBrowserClock, type ClockReading } from './browserClock';
@@ -104,7 +104,7 @@ function open(onLost: (loss: AudioLoss) => void): Promise<AudioStream> {
     // Safari starts a context only when asked to.
     context.resume().catch(fail);
     // Made while the device starts, so that neither the count-in nor a first tap waits for them.
-    [...Object.values(SNARE), click(true, 1), click(false, 1)].forEach(bufferOf);
+    [...Object.values(SNARE), click(true, COUNT_IN_GAIN), click(false, COUNT_IN_GAIN)].forEach(bufferOf);
   });
 }
 

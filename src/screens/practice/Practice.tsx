@@ -5,7 +5,7 @@ import type { Hand } from '../../core/piece';
 import { keyboard } from '../../ui/input/keyboard';
 import { TouchShield } from '../../ui/input/TouchShield';
 import { TouchSurface } from '../../ui/input/TouchSurface';
-import { COLUMN_WIDTH, space } from '../../ui/theme';
+import { CENTRED_COLUMN, space } from '../../ui/theme';
 import { Lanes } from './Lanes';
 import { Pads } from './Pads';
 import { HEADER_HEIGHT, PracticeHeader } from './PracticeHeader';
@@ -61,7 +61,7 @@ export function Practice(options: SessionOptions): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: space.l },
+  column: { ...CENTRED_COLUMN, paddingHorizontal: space.l },
   stage: { flex: 1, paddingTop: space.s, gap: space.s },
   header: { position: 'absolute', left: 0, right: 0 },
 });
